@@ -1,0 +1,13 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import type { Picker } from "../device";
+import { removeCacheFolder } from "./files";
+
+export const phonePicker: Picker = {
+  async pick() {
+    // No filter by type: some Android providers report a backup as something other than JSON.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    return asset ? new File(asset.uri) : null;
+  },
+  clear: () => removeCacheFolder("DocumentPicker"),
+};

@@ -1,5 +1,5 @@
-const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
 
 /** Each layer may import only from those after it. */
 const LAYERS = ["app", "src/components", "src/hooks", "src/context", "src/store", "src/services", "src/lib"];
@@ -11,6 +11,14 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: true } },
     rules: {
+      "import/order": [
+        "error",
+        {
+          alphabetize: { order: "asc", caseInsensitive: true },
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+        },
+      ],
       "import/no-restricted-paths": [
         "error",
         {

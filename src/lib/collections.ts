@@ -8,6 +8,11 @@ export function maxBy<Item>(items: readonly Item[], score: (item: Item) => numbe
     : items.reduce((best, item) => (score(item) >= score(best) ? item : best));
 }
 
+/** The items that pass, then the rest, each in their old order. */
+export function firstThose<Item>(items: readonly Item[], passes: (item: Item) => boolean): Item[] {
+  return items.filter(passes).concat(items.filter((item) => !passes(item)));
+}
+
 /** Like `Map.groupBy`, which Node 20 lacks. Items whose key is null are left out. */
 export function groupBy<Item, Key>(
   items: readonly Item[],

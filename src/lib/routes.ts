@@ -32,7 +32,5 @@ export type StackRoutes = {
 };
 
 export interface ScreenProps<Name extends keyof StackRoutes> {
-  route:
-    | { params: StackRoutes[Name] }
-    | (undefined extends StackRoutes[Name] ? { params?: StackRoutes[Name] } : never);
+  route: undefined extends StackRoutes[Name] ? { params?: StackRoutes[Name] } : { params: StackRoutes[Name] };
 }

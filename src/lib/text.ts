@@ -1,5 +1,3 @@
-const QUOTE_LENGTH = 40;
-
 /** Length in code points, so an emoji counts once. */
 export function lengthOf(text: string): number {
   return Array.from(text).length;
@@ -13,12 +11,15 @@ export function plural(count: number, noun: string): string {
   return `${count} ${count === 1 ? noun : `${noun.replace(/ry$/, "rie")}s`}`;
 }
 
-/** The user's text in quotes, short enough to sit inside a message. */
+/** The start of the user's text, where it has to share a line with other words. */
+export function shorten(text: string, max = 40): string {
+  if (fitsIn(text, max)) return text;
+  const characters = Array.from(text.slice(0, max * 2));
+  return `${characters.slice(0, max).join("")}…`;
+}
+
 export function quote(text: string): string {
-  const start = Array.from(text.slice(0, QUOTE_LENGTH * 2))
-    .slice(0, QUOTE_LENGTH)
-    .join("");
-  return `“${start}${start.length < text.length ? "…" : ""}”`;
+  return `“${shorten(text)}”`;
 }
 
 export function joinDetails(...details: (string | false | null | undefined)[]): string {

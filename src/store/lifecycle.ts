@@ -8,8 +8,9 @@ const SNAPSHOT_DELAY_MS = 500;
 
 function noteSaveResult(core: Core, saved: boolean): void {
   if (saved) void keepDailySnapshot(core);
-  if (core.get().isSaveFailing !== saved) return;
-  core.set({ isSaveFailing: !saved });
+  const isSaveFailing = !saved;
+  if (isSaveFailing === core.get().isSaveFailing) return;
+  core.set({ isSaveFailing });
   showToast(core, saved ? "Everything is saved" : "Couldn’t save. Duskwork will keep trying.");
 }
 

@@ -59,6 +59,11 @@ export class DateFormat {
     return this.styled(hours * HOUR_MS + minutes * MINUTE_MS, this.uses24HourClock ? "clock24" : "clock12");
   }
 
+  /** "17 Jan, 14:30" */
+  moment(instant: number): string {
+    return `${this.day(dayOf(instant))}, ${this.time(instant)}`;
+  }
+
   timeSpan(from: number, to: number): string {
     return `${this.time(from)} to ${this.time(to)}`;
   }

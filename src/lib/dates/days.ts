@@ -35,6 +35,12 @@ export function instantAt(day: Day, { hours, minutes }: Clock): number {
   return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), hours, minutes).getTime();
 }
 
+/** Picking the day and time that an instant already shows leaves it exactly as it is. */
+export function moveInstant(instant: number, day: Day, clock: Clock): number {
+  const moved = instantAt(day, clock);
+  return moved === instantAt(dayOf(instant), clockOf(instant)) ? instant : moved;
+}
+
 /** A day's first local instant, which is 01:00 where clocks skip midnight. */
 export function dayStart(day: Day): number {
   return instantAt(day, { hours: 0, minutes: 0 });

@@ -1,5 +1,6 @@
 import { runningEntry } from "../data/queries";
 import { countRecords, toWorkspace, type Workspace } from "../data/workspace";
+import { describeCounts } from "../labels";
 import { type Counts, type ExportFile, perType, RECORD_TYPES } from "../records";
 import { entryTitle, judgeSpan } from "../rules/time-entries";
 import { afterImport, type ImportMode } from "./merge";
@@ -43,6 +44,14 @@ function longTimer(local: Workspace, file: ExportFile, merged: Workspace): Impor
   return judgeSpan(entry.startedAt, entry.endedAt) === "long"
     ? { title: entryTitle(merged, entry), minutes: entry.minutes }
     : null;
+}
+
+/** "Adds 2 tasks. Removes 1 idea." */
+export function describeEffect({ added, updated, removed }: ImportEffect): string {
+  const sentences = Object.entries({ Adds: added, Updates: updated, Removes: removed })
+    .filter(([, counts]) => describeCounts(counts))
+    .map(([verb, counts]) => `${verb} ${describeCounts(counts)}.`);
+  return sentences.join(" ") || "No record changes.";
 }
 
 export function previewImport(local: Workspace, file: ExportFile): ImportPreview {

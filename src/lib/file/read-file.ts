@@ -1,5 +1,6 @@
 import { sumOf } from "../collections";
 import { type Tables, toExportFile, toWorkspace, type Workspace } from "../data/workspace";
+import { isInYearRange } from "../dates/days";
 import {
   type ExportFile,
   perType,
@@ -9,7 +10,6 @@ import {
   type RecordType,
   SCHEMA_VERSION,
 } from "../records";
-import { isInYearRange } from "../dates/days";
 import { isObject, storedFormTest } from "../schema/stored-form";
 import { inSlices } from "../slices";
 import { FileProblem, nameRecord } from "./file-problem";

@@ -8,6 +8,35 @@ export type TaskDraft = Pick<
   "title" | "notes" | "priority" | "tags" | "dueAt" | "hasDueTime" | "estimateMinutes" | "parentTaskId"
 >;
 
+/** The task editor holds tags and the estimate as typed. */
+export type TaskInput = Omit<TaskDraft, "tags" | "estimateMinutes"> & {
+  tags: string;
+  estimateMinutes: string;
+};
+
+export function toTaskInput({
+  title,
+  notes,
+  priority,
+  tags,
+  dueAt,
+  hasDueTime,
+  estimateMinutes,
+  parentTaskId,
+}: TaskDraft): TaskInput {
+  const estimate = estimateMinutes === null ? "" : String(Math.round(estimateMinutes));
+  return {
+    title,
+    notes,
+    priority,
+    dueAt,
+    hasDueTime,
+    parentTaskId,
+    tags: tags.join(", "),
+    estimateMinutes: estimate,
+  };
+}
+
 export const isOpen = (task: Task): boolean => task.status !== "done";
 export const isTopLevel = (task: Task): boolean => task.parentTaskId === null;
 

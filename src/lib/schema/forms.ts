@@ -2,7 +2,7 @@ import Joi from "joi";
 import { listLines } from "../capture/pasted-lines";
 import { FIRST_YEAR, LAST_YEAR } from "../dates/days";
 import type { ProjectDraft } from "../rules/projects";
-import type { TaskDraft } from "../rules/tasks";
+import type { TaskDraft, TaskInput } from "../rules/tasks";
 import { type EntryDraft, judgeSpan } from "../rules/time-entries";
 import { fieldSchema, type ProblemCode, tidyTags } from "./field-schema";
 import { type Field, FIELDS, LIMITS } from "./fields";
@@ -44,35 +44,6 @@ export function projectForm(): Joi.ObjectSchema {
         : null,
     ),
   });
-}
-
-/** The task editor holds tags and the estimate as typed. */
-export type TaskInput = Omit<TaskDraft, "tags" | "estimateMinutes"> & {
-  tags: string;
-  estimateMinutes: string;
-};
-
-export function toTaskInput({
-  title,
-  notes,
-  priority,
-  tags,
-  dueAt,
-  hasDueTime,
-  estimateMinutes,
-  parentTaskId,
-}: TaskDraft): TaskInput {
-  const estimate = estimateMinutes === null ? "" : String(Math.round(estimateMinutes));
-  return {
-    title,
-    notes,
-    priority,
-    dueAt,
-    hasDueTime,
-    parentTaskId,
-    tags: tags.join(", "),
-    estimateMinutes: estimate,
-  };
 }
 
 const taskTitle = (): Joi.Schema => filled(FIELDS.tasks.title, "Give the task a title.");
@@ -128,6 +99,16 @@ export function entryForm(now: () => number, stored?: EntryDraft): Joi.ObjectSch
         : null;
     }),
   });
+}
+
+export function clockForm(): Joi.ObjectSchema {
+  const upTo = (max: number): Joi.Schema =>
+    Joi.any().custom((typed: string, helpers) =>
+      /^\d+$/.test(typed.trim()) && Number(typed) <= max
+        ? typed
+        : helpers.error("number.range", { min: 0, max }),
+    );
+  return form({ hour: upTo(23), minute: upTo(59) });
 }
 
 export function checklistItemForm(): Joi.ObjectSchema {

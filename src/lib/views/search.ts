@@ -1,4 +1,4 @@
-import { memoize } from "../collections";
+import { firstThose, memoize } from "../collections";
 import { allProjects } from "../data/queries";
 import type { Workspace } from "../data/workspace";
 import type { ChecklistItem, Idea, IdeaStatus, Project, Task } from "../records";
@@ -41,6 +41,14 @@ const newestFirst = memoize((ideas: readonly Idea[]) =>
   [...ideas].reverse().sort((a, b) => b.createdAt - a.createdAt),
 );
 
+export function filterOptions<Item extends { label: string }>(
+  options: readonly Item[],
+  query: string,
+): readonly Item[] {
+  const needle = fold(query.trim());
+  return needle ? options.filter(({ label }) => fold(label).includes(needle)) : options;
+}
+
 export interface IdeaFilter {
   query?: string;
   projectId?: string | null;
@@ -74,7 +82,7 @@ export function search(workspace: Workspace, query: string): SearchResults {
     .filter((task) => taskText(task).includes(needle) || foundByChecklist.has(task.id));
   return {
     projects: allProjects(workspace).filter((project) => projectText(project).includes(needle)),
-    tasks: [...tasks.filter(isOpen), ...tasks.filter((task) => !isOpen(task))],
+    tasks: firstThose(tasks, isOpen),
     ideas: filterIdeas(workspace.ideas.all(), { query }),
   };
 }

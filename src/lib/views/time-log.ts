@@ -1,4 +1,4 @@
-import { groupBy, sumOf } from "../collections";
+import { groupBy, memoize, sumOf } from "../collections";
 import { entriesOfProject } from "../data/queries";
 import type { Workspace } from "../data/workspace";
 import { addDays, dayOf } from "../dates/days";
@@ -32,6 +32,17 @@ export function timeLog(workspace: Workspace, range: DayRange, projectId: string
   );
   return { days, minutes: sumOf(days, (day) => day.minutes) };
 }
+
+export type LogItem =
+  { kind: "day"; id: string; day: LoggedDay } | { kind: "part"; id: string; part: DayPart };
+
+/** The log as one list, with a heading before each day. */
+export const logItems = memoize(({ days }: TimeLog) =>
+  days.flatMap((day): LogItem[] => [
+    { kind: "day", id: String(day.day), day },
+    ...day.parts.map((part): LogItem => ({ kind: "part", id: `${day.day} ${part.entry.id}`, part })),
+  ]),
+);
 
 export function timeLogPresets(
   today: Day,

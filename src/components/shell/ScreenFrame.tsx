@@ -1,0 +1,49 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { ScreenStore } from "@/context/ScreenStore";
+import { useStopRequest } from "@/hooks/useStopRequest";
+import { useAppState } from "@/hooks/useStore";
+import { DataJobDialog } from "../settings/DataJobDialog";
+import { Backdrop } from "./Backdrop";
+import { Flourish } from "./Flourish";
+import { NotSavedNotice } from "./NotSavedNotice";
+import { PromptDialog } from "./PromptDialog";
+import { Toasts } from "./Toasts";
+
+interface Props {
+  isModal: boolean;
+  hasTabBar: boolean;
+  children: ReactNode;
+}
+
+function Overlays({ hasTabBar, isModal }: Omit<Props, "children">): ReactNode {
+  const { prompt, dataJob, isCelebrating, hasToasts } = useAppState((state) => ({
+    prompt: state.prompts[0],
+    dataJob: state.dataJob,
+    isCelebrating: state.isCelebrating,
+    hasToasts: state.toasts.length > 0,
+  }));
+  useStopRequest();
+  if (!useIsFocused()) return null;
+  return (
+    <>
+      {isCelebrating && <Flourish />}
+      {hasToasts && <Toasts hasTabBar={hasTabBar} offersLinks={!isModal} />}
+      {dataJob && <DataJobDialog job={dataJob} />}
+      {prompt && <PromptDialog prompt={prompt} />}
+    </>
+  );
+}
+
+/** Surrounds each screen of the stack. What the store has to say shows on whichever is in front. */
+export function ScreenFrame({ children, ...screen }: Props): ReactNode {
+  return (
+    <ScreenStore>
+      <Backdrop isModal={screen.isModal}>
+        <NotSavedNotice />
+        {children}
+        <Overlays {...screen} />
+      </Backdrop>
+    </ScreenStore>
+  );
+}

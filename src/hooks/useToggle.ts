@@ -1,0 +1,12 @@
+import { useState } from "react";
+
+export interface Toggle {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+export function useToggle(): Toggle {
+  const [isOpen, setIsOpen] = useState(false);
+  return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
+}

@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   icon: "../assets/icon.png",
   android: { package: release.android?.package },
   plugins: [],
-  web: { output: "single", favicon: "../assets/icon.png", lang: "en" },
+  web: { output: "single", favicon: `${__dirname}/../assets/icon.png`, lang: "en" },
 };
 
 export default config;

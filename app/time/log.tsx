@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { AppText } from "@/components/basics/AppText";
 import { Button } from "@/components/basics/Button";
 import { Card, type CardEdges } from "@/components/basics/Card";
+import { Details } from "@/components/basics/Details";
+import { runningEntry } from "@/lib/data/queries";
 import { EmptyState } from "@/components/basics/EmptyState";
 import { Header } from "@/components/basics/Header";
 import { BackButton, HeaderButton } from "@/components/basics/HeaderButton";
@@ -74,7 +76,8 @@ export default function TimeLogScreen({ route: { params = {} } }: ScreenProps<"T
           <Button icon="share" label="Share CSV" onPress={() => shareTimeLog(choice.range, project.value)} />
         )}
       </View>
-      {log.days.length === 0 && (
+      {runningEntry(workspace) && <Details text="The running timer is counted once it stops." />}
+{log.days.length === 0 && (
         <EmptyState
           icon="time"
           title="No time in this range"

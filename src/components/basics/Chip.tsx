@@ -52,7 +52,7 @@ export function ChipStrip({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   target: { maxWidth: 260 },
   chip: { borderRadius: RADIUS.pill, backgroundColor: "transparent", pointerEvents: "none" },
-  text: { marginVertical: 0, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs },
+  text: { marginVertical: 0, paddingVertical: SPACE.sm, paddingHorizontal: 2 },
   strip: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.xs, flexGrow: 0 },
-  stripContent: { paddingHorizontal: SPACE.lg, gap: SPACE.sm - 2 },
+  stripContent: { paddingHorizontal: SPACE.lg, gap: SPACE.xs },
 });

@@ -14,7 +14,7 @@ export function Capture(): ReactNode {
   const project = workspace.projects.get(chosenId) ?? lastUsedProject(workspace);
   if (!project) return null;
   return (
-    <View>
+    <View style={layout.stack}>
       <View style={layout.wrap}>
         <AppText variant="label">Project</AppText>
         <ProjectChip options={projectOptions(workspace)} value={project.id} onChange={setChosenId} />

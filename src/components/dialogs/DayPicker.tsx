@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ThemeProvider, useTheme } from "react-native-paper";
 import { Calendar, en, registerTranslation } from "react-native-paper-dates";
 import { useDateFormat, useRecords } from "@/hooks/useStore";
 import { dayOf, dayStart, FIRST_YEAR, LAST_YEAR } from "@/lib/dates/days";
@@ -21,9 +22,13 @@ export function DayPicker({ title, value, onPick, onClose, actions }: Props): Re
   // The app's words are English in every locale. Without a translation, the calendar shows raw keys.
   registerTranslation(locale, en);
 
+  // The calendar fades its month's name, which takes secondary text below a contrast of 4.5.
+  const theme = useTheme();
+  const fullStrength = { ...theme, colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface } };
+
   const calendar = (
     <View style={styles.calendar}>
-      <Calendar
+      <ThemeProvider theme={fullStrength}><Calendar
         mode="single"
         locale={locale}
         date={value === null ? undefined : new Date(dayStart(value))}
@@ -34,7 +39,7 @@ export function DayPicker({ title, value, onPick, onClose, actions }: Props): Re
           onClose();
           if (date) onPick(dayOf(date));
         }}
-      />
+      /></ThemeProvider>
     </View>
   );
   return <Dialog title={title} onDismiss={onClose} actions={actions} list={calendar} />;

@@ -29,7 +29,7 @@ export function DueFields({ control }: { control: Control<TaskInput, unknown, Ta
   }
 
   return (
-    <View>
+    <View style={layout.stack}>
       <FieldPair>
         <DayField
           label="Due date"

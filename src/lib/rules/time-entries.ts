@@ -52,6 +52,7 @@ export function startTimer(workspace: Workspace, task: Task, stamp: Stamp): Chan
   return [addEntry(workspace, draft, stamp), ...begun];
 }
 
+/** Seconds are never shown, so an overlap of less than a minute isn't one. */
 export function findOverlap(
   workspace: Workspace,
   span: Span & { id?: string },
@@ -59,7 +60,7 @@ export function findOverlap(
 ): TimeEntry | undefined {
   const end = span.endedAt ?? now;
   return [...entriesBetween(workspace, span.startedAt, end), ...runningEntries(workspace)].find(
-    (other) => other.id !== span.id && other.startedAt < end && (other.endedAt ?? now) > span.startedAt,
+    (other) => other.id !== span.id && Math.min(other.endedAt ?? now, end) - Math.max(other.startedAt, span.startedAt) >= MINUTE_MS,
   );
 }
 

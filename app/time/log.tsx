@@ -77,7 +77,7 @@ export default function TimeLogScreen({ route: { params = {} } }: ScreenProps<"T
         )}
       </View>
       {runningEntry(workspace) && <Details text="The running timer is counted once it stops." />}
-{log.days.length === 0 && (
+      {log.days.length === 0 && (
         <EmptyState
           icon="time"
           title="No time in this range"

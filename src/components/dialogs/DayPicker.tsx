@@ -28,18 +28,20 @@ export function DayPicker({ title, value, onPick, onClose, actions }: Props): Re
 
   const calendar = (
     <View style={styles.calendar}>
-      <ThemeProvider theme={fullStrength}><Calendar
-        mode="single"
-        locale={locale}
-        date={value === null ? undefined : new Date(dayStart(value))}
-        startYear={FIRST_YEAR}
-        endYear={LAST_YEAR}
-        startWeekOnMonday={weekStart === "mon"}
-        onChange={({ date }) => {
-          onClose();
-          if (date) onPick(dayOf(date));
-        }}
-      /></ThemeProvider>
+      <ThemeProvider theme={fullStrength}>
+        <Calendar
+          mode="single"
+          locale={locale}
+          date={value === null ? undefined : new Date(dayStart(value))}
+          startYear={FIRST_YEAR}
+          endYear={LAST_YEAR}
+          startWeekOnMonday={weekStart === "mon"}
+          onChange={({ date }) => {
+            onClose();
+            if (date) onPick(dayOf(date));
+          }}
+        />
+      </ThemeProvider>
     </View>
   );
   return <Dialog title={title} onDismiss={onClose} actions={actions} list={calendar} />;

@@ -60,7 +60,9 @@ export function findOverlap(
 ): TimeEntry | undefined {
   const end = span.endedAt ?? now;
   return [...entriesBetween(workspace, span.startedAt, end), ...runningEntries(workspace)].find(
-    (other) => other.id !== span.id && Math.min(other.endedAt ?? now, end) - Math.max(other.startedAt, span.startedAt) >= MINUTE_MS,
+    (other) =>
+      other.id !== span.id &&
+      Math.min(other.endedAt ?? now, end) - Math.max(other.startedAt, span.startedAt) >= MINUTE_MS,
   );
 }
 

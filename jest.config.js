@@ -3,6 +3,8 @@ const shared = {
     "^@/(.*)$": "<rootDir>/src/$1",
     // Jest 29 misreads this package's export patterns.
     "^chrono-node/en$": require.resolve("chrono-node/en"),
+    // Metro takes this from its source, as the package asks. Its prebuilt copy lacks some worklets.
+    "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
   },
 };
 

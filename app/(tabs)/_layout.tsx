@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/basics/AppText";
 import { Icon, type IconName } from "@/components/basics/Icon";
-import { TabFrame } from "@/components/shell/TabFrame";
+import { ScreenStore } from "@/context/ScreenStore";
 import { useGutter } from "@/hooks/useLook";
 import { useTimeZoneWatch } from "@/hooks/useTimeZoneWatch";
 import type { TabRoutes } from "@/lib/routes";
@@ -34,7 +34,7 @@ export default function TabsLayout(): ReactNode {
   useTimeZoneWatch();
   return (
     <Navigator
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
+      screenLayout={({ children }) => <ScreenStore>{children}</ScreenStore>}
       screenOptions={({ route }) => ({
         headerShown: false,
         sceneStyle: styles.scene,

@@ -32,7 +32,9 @@ export default function ProjectsScreen(): ReactNode {
     <>
       <ListPage
         items={shown}
-        renderItem={(project) => <ProjectCard project={project} onMenu={setPressedId} />}
+        renderItem={(project) => (
+          <ProjectCard project={project} hasMenuOpen={project === pressed} onMenu={setPressedId} />
+        )}
       >
         <Header
           title="Projects"

@@ -61,7 +61,7 @@ function IdeaEditor({ idea }: { idea: Idea }): ReactNode {
 
   return (
     <EditorPage title="Edit idea" onSave={saveThen}>
-      <TextField control={control} name="title" label="Title" />
+      <TextField control={control} name="title" label="Title" wraps />
       <TextField control={control} name="body" label="Body" placeholder="What is the thought?" multiline />
       <Controller
         control={control}

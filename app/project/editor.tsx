@@ -53,7 +53,14 @@ export default function ProjectEditorScreen({ route }: ScreenProps<"ProjectEdito
 
   return (
     <EditorPage title={id ? "Edit project" : "New project"} onSave={save}>
-      <TextField control={control} name="name" label="Name" limit={LIMITS.projectName} autoFocus={!id} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        wraps
+        limit={LIMITS.projectName}
+        autoFocus={!id}
+      />
       <TextField
         control={control}
         name="description"

@@ -49,7 +49,14 @@ export default function TaskEditorScreen({ route: { params = {} } }: ScreenProps
 
   return (
     <EditorPage title={id ? "Edit task" : "New task"} onSave={save}>
-      <TextField control={control} name="title" label="Title" limit={LIMITS.taskTitle} autoFocus={!id} />
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        wraps
+        limit={LIMITS.taskTitle}
+        autoFocus={!id}
+      />
       <TextField control={control} name="notes" label="Notes" multiline />
       <ChoiceField control={control} name="priority" label="Priority" options={optionsFor(PRIORITIES)} />
       <DueFields control={control} />

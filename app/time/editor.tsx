@@ -20,13 +20,12 @@ import { lastUsedProject } from "@/lib/views/dashboard";
 export default function EntryEditorScreen({ route: { params = {} } }: ScreenProps<"EntryEditor">): ReactNode {
   const { id } = params;
   const { createEntry, updateEntry, deleteRecord } = useActions();
-  const current = useAppState(({ all, visible, now, stopRequest }) => ({
+  const current = useAppState(({ all, visible, stopRequest }) => ({
     entry: all.timeEntries.get(id),
     visible,
-    now,
     stopRequest,
   }));
-  const [{ entry, visible, now, stopRequest }] = useState(current);
+  const [{ entry, visible, now, stopRequest }] = useState(() => ({ ...current, now: Date.now() }));
   const {
     form: { control, setValue },
     saveWith,

@@ -10,7 +10,8 @@ const asksForSample = new URLSearchParams(location.search).has("sample");
 /** Moving between screens drops `?sample` from the address, so a reload remembers it. A fresh visit doesn't. */
 export function isSampleTab(): boolean {
   const [visit] = performance.getEntriesByType("navigation") as PerformanceNavigationTiming[];
-  if (asksForSample || visit?.type === "navigate") sessionStorage.setItem("sample", String(asksForSample));
+  const isReturn = visit?.type === "reload" || visit?.type === "back_forward";
+  if (asksForSample || !isReturn) sessionStorage.setItem("sample", String(asksForSample));
   return sessionStorage.getItem("sample") === "true";
 }
 

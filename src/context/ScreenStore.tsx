@@ -4,12 +4,6 @@ import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } fro
 import { createStore } from "zustand/vanilla";
 import { StoreContext, useAppStore } from "./StoreContext";
 
-/** Whether this screen is the current one of its own navigator, even if something covers that navigator. */
-export function useIsOnTop(): boolean {
-  const { key } = useRoute();
-  return useNavigationState(({ routes, index }) => routes[index]?.key === key);
-}
-
 /**
  * Gives a screen a view of the store that moves only while the screen is on top. A tick then costs the same
  * however many screens lie beneath, and a screen keeps its record while it slides away after a delete.
@@ -18,7 +12,7 @@ export function ScreenStore({ children }: PropsWithChildren): ReactNode {
   const source = useAppStore();
   const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
   const { key } = useRoute();
-  const isOnTop = useIsOnTop();
+  const isOnTop = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   const [store] = useState(() => ({ ...source, state: createStore(() => source.state.getState()) }));
 
   useLayoutEffect(() => {

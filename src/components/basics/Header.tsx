@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { GradientFill } from "./GradientFill";
@@ -14,29 +14,37 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A longer title would be a tall, thin column between the buttons, so it goes under them. */
+const LONGEST_TITLE_BETWEEN = 36;
+
 export function Header({ title, subtitle, leading, actions, children }: Props): ReactNode {
+  const fitsBetween = title.length * Math.min(useWindowDimensions().fontScale, 2) <= LONGEST_TITLE_BETWEEN;
+  const titles = (
+    <View>
+      <AppText
+        role="heading"
+        variant={leading ? "title" : "display"}
+        tone="onFill"
+        maxFontSizeMultiplier={1.5}
+      >
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="small" tone="onFill" numberOfLines={3}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
   return (
-    <View style={[styles.header, !leading && styles.tabHeader]}>
+    <View style={styles.header}>
       <GradientFill name="header" radius={RADIUS.header} diagonal />
-      <View style={leading ? layout.row : layout.wrap}>
+      <View style={leading ? layout.row : styles.tabLine}>
         {leading}
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            variant={leading ? "title" : "display"}
-            tone="onFill"
-            maxFontSizeMultiplier={1.5}
-          >
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="small" tone="onFill" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          )}
-        </View>
+        <View style={styles.middle}>{fitsBetween && titles}</View>
         <View style={layout.row}>{actions}</View>
       </View>
+      {!fitsBetween && titles}
       {children}
     </View>
   );
@@ -44,6 +52,6 @@ export function Header({ title, subtitle, leading, actions, children }: Props): 
 
 const styles = StyleSheet.create({
   header: { padding: SPACE.lg, gap: SPACE.sm },
-  tabHeader: { paddingLeft: SPACE.xl, paddingRight: SPACE.lg },
-  titles: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  tabLine: { ...layout.wrap, columnGap: 0, rowGap: SPACE.sm },
+  middle: { ...layout.shrink, flexGrow: 1 },
 });

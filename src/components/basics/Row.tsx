@@ -9,6 +9,8 @@ import { Tappable, type TappableProps } from "./Tappable";
 export interface RowProps extends TappableProps {
   title: string;
   tone?: Tone;
+  /** For a title that has no screen of its own to be read on. */
+  showsWholeTitle?: boolean;
   details?: string;
   /** A project's colour, shown before the details. */
   detailsColor?: string;
@@ -21,6 +23,7 @@ export interface RowProps extends TappableProps {
 export function Row({
   title,
   tone,
+  showsWholeTitle,
   details,
   detailsColor,
   leading,
@@ -34,7 +37,7 @@ export function Row({
       {leading}
       <View style={styles.content}>
         <View style={styles.texts}>
-          <AppText variant="strong" tone={tone} numberOfLines={3}>
+          <AppText variant="strong" tone={tone} numberOfLines={showsWholeTitle ? undefined : 3}>
             {title}
           </AppText>
           {details ? <Details text={details} color={detailsColor} /> : null}

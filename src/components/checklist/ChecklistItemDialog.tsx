@@ -34,6 +34,7 @@ export function ChecklistItemDialog({ item, commands, onClose }: Props): ReactNo
       <TextField
         control={form.control}
         name="text"
+        wraps
         label="Text"
         limit={LIMITS.checklistText}
         autoFocus

@@ -27,7 +27,7 @@ const SWIPE_TO_DELETE = 80;
 
 function renderDeleteSign(): ReactNode {
   return (
-    <View aria-hidden style={styles.sign}>
+    <View aria-hidden testID="swipe-sign" style={styles.sign}>
       <Icon name="trash" tone="danger" />
       <AppText variant="label" tone="danger" maxFontSizeMultiplier={1}>
         Delete
@@ -53,6 +53,7 @@ export function ChecklistRow({ item, commands, onEdit }: Props): ReactNode {
       >
         <Row
           title={item.text}
+          showsWholeTitle
           tone={item.done ? "secondary" : "text"}
           control={
             <Tick

@@ -1,14 +1,14 @@
 import type { ObjectSchema } from "joi";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
-import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useJoiForm } from "@/hooks/useJoiForm";
 import { SPACE } from "@/theme/tokens";
 import { AppText } from "../basics/AppText";
 import { Button } from "../basics/Button";
 import { layout } from "../basics/layout";
 import { FieldError } from "./Field";
-import { TextBox } from "./TextBox";
+import { WrappingBox } from "./WrappingBox";
 
 export interface QuickAddProps {
   label: string;
@@ -24,7 +24,7 @@ export interface QuickAddProps {
   preview?: (text: string) => ReactNode;
 }
 
-/** A one-line field that adds on Enter and keeps the focus. It is multiline so that a paste keeps its lines. */
+/** A one-line field that adds on Enter and keeps the focus. */
 export function QuickAdd({
   label,
   buttonLabel,
@@ -53,19 +53,11 @@ export function QuickAdd({
     void add();
   }
 
-  // A browser has no `submitBehavior`, and would start a new line.
-  function addOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, isComposing } = event.nativeEvent as { key: string; isComposing?: boolean };
-    if (key !== "Enter" || isComposing !== false) return;
-    event.preventDefault();
-    void add();
-  }
-
   return (
     <View style={styles.quickAdd}>
       <View style={styles.line}>
         <View style={layout.fill}>
-          <TextBox
+          <WrappingBox
             ref={ref}
             label={label}
             placeholder={label}
@@ -73,12 +65,10 @@ export function QuickAdd({
             onChangeText={onChange}
             isInvalid={Boolean(error)}
             autoFocus={autoFocus}
-            multiline
-            numberOfLines={Platform.OS === "web" ? 1 : undefined}
-            enterKeyHint="done"
+
             submitBehavior="submit"
             onSubmitEditing={add}
-            onKeyPress={addOnEnter}
+
             onFocus={() => setHasHadFocus(true)}
           />
         </View>

@@ -17,6 +17,7 @@ export interface TextBoxProps extends TextInputProps {
   minHeight?: number;
   /** For text that is read more often than it is edited. */
   asCard?: boolean;
+  onSubmitEditing?: () => void;
   ref?: Ref<TextInput>;
 }
 
@@ -37,8 +38,10 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const palette = usePalette();
   const [textHeight, setTextHeight] = useState(0);
+  // Measuring forces a layout, which an empty box can do without.
+  const grows = rest.multiline && rest.value !== "";
   const sized = {
-    minHeight: Math.min(Math.max(minHeight, rest.value ? textHeight : 0), MAX_HEIGHT),
+    minHeight: Math.min(Math.max(minHeight, grows ? textHeight : 0), MAX_HEIGHT),
     color: palette.text,
   };
   const cardLook = asCard && [styles.card, { backgroundColor: palette.card, borderColor: palette.border }];
@@ -52,7 +55,7 @@ export function TextBox({
         keyboardAppearance={palette.isDark ? "dark" : "light"}
         maxFontSizeMultiplier={2}
         onContentSizeChange={
-          rest.multiline ? (event) => setTextHeight(event.nativeEvent.contentSize.height) : undefined
+          grows ? (event) => setTextHeight(event.nativeEvent.contentSize.height) : undefined
         }
         style={[styles.input, rest.multiline && styles.multiline, sized, style]}
         {...rest}

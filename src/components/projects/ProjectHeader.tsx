@@ -64,7 +64,7 @@ export function ProjectHeader({ project }: { project: Project }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // A full-size target that doesn't make its line taller.
-  total: { marginVertical: -SPACE.sm },
+  // A full-size target that makes its line only a little taller.
+  total: { marginVertical: -SPACE.sm, paddingVertical: SPACE.sm },
   link: { textDecorationLine: "underline" },
 });

@@ -16,16 +16,11 @@ export const COLOR_OPTIONS: Option<string>[] = Object.entries(PROJECT_COLORS).ma
 export function Swatches({ label, options, value, onChange }: ChoiceProps<string>): ReactNode {
   return (
     <View role="group" aria-label={label} style={styles.swatches}>
-      {options.map((option) => {
-        const selected = option.value === value.toUpperCase();
+      {options.map(({ value: color, label: name }) => {
+        const selected = color === value.toUpperCase();
         return (
-          <Tappable
-            key={option.value}
-            aria-label={option.label}
-            selected={selected}
-            onPress={() => onChange(option.value)}
-          >
-            <View style={[styles.swatch, { backgroundColor: option.value }]}>
+          <Tappable key={color} aria-label={name} selected={selected} onPress={() => onChange(color)}>
+            <View style={[styles.swatch, { backgroundColor: color }]}>
               {selected && <Icon name="checkmark" tone="onFill" size={22} />}
             </View>
           </Tappable>

@@ -32,7 +32,7 @@ interface Props {
 
 const HEIGHT = 128;
 const MARGIN = 8;
-const TICK_CHARACTER_WIDTH = 9;
+const USUAL_AXIS_WIDTH = 36;
 const NARROWEST_FULL_AXIS = 210;
 const GRID = [1, 0.5, 0];
 
@@ -55,8 +55,7 @@ export function SeriesChart({
 
   const ceiling = ceilingOf(Math.max(...points.map(({ value }) => value)));
   const ticks = GRID.map((share) => formatTick(ceiling * share));
-  const axisWidth =
-    Math.max(...ticks.map(({ length }) => length)) * TICK_CHARACTER_WIDTH * fontScale + SPACE.md;
+  const [axisWidth, setAxisWidth] = useState(USUAL_AXIS_WIDTH);
   const width = useChartWidth() - axisWidth;
   const slot = width / points.length;
   const labels = axisLabels(series, format, width / fontScale >= NARROWEST_FULL_AXIS);
@@ -65,7 +64,11 @@ export function SeriesChart({
   return (
     <ChartCard title={title} readout={figures[touched] ?? summary}>
       <View style={styles.chart}>
-        <View aria-hidden style={[styles.ticks, { width: axisWidth }]}>
+        <View
+          aria-hidden
+          onLayout={(event) => setAxisWidth(event.nativeEvent.layout.width)}
+          style={styles.ticks}
+        >
           {ticks.map((tick) => (
             <AppText key={tick} variant="caption" tone="secondary">
               {tick}
@@ -121,6 +124,12 @@ export function SeriesChart({
 
 const styles = StyleSheet.create({
   chart: { flexDirection: "row" },
-  ticks: { height: HEIGHT, alignItems: "flex-end", justifyContent: "space-between", paddingRight: SPACE.sm },
+  ticks: {
+    minWidth: USUAL_AXIS_WIDTH,
+    height: HEIGHT,
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    paddingRight: SPACE.sm,
+  },
   labels: { flexDirection: "row", justifyContent: "space-between" },
 });

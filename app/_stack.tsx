@@ -7,6 +7,7 @@ import type { StackRoutes } from "@/lib/routes";
 import { navigationTheme } from "@/theme/library-themes";
 import TabsLayout from "./(tabs)/_layout";
 import { LINKS } from "./_links";
+import { useWarmUp } from "./_warm-up";
 import IdeaEditorScreen from "./idea/editor";
 import NotFoundScreen from "./not-found";
 import ProjectScreen from "./project/detail";
@@ -26,6 +27,7 @@ export default function AppStack(): ReactNode {
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
   const animation = useIsMotionReduced() ? "fade" : "default";
+  useWarmUp();
   return (
     <NavigationContainer theme={theme} linking={LINKS} documentTitle={{ enabled: false }}>
       <Navigator

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
 import { Card, type CardEdges } from "@/components/basics/Card";
 import { EmptyState } from "@/components/basics/EmptyState";
 import { Header } from "@/components/basics/Header";
@@ -12,7 +12,7 @@ import { TaskRow } from "@/components/tasks/TaskRow";
 import { useWorkspace } from "@/hooks/useStore";
 import type { ScreenProps } from "@/lib/routes";
 import { quote } from "@/lib/text";
-import { search } from "@/lib/views/search";
+import { prepareSearch, search } from "@/lib/views/search";
 import { type SearchItem, searchItems } from "@/lib/views/search-items";
 
 const GROUP_ICONS = { Projects: "folder", Tasks: "checkmark-circle", Ideas: "bulb" } as const;
@@ -36,6 +36,7 @@ export default function SearchScreen({ route }: ScreenProps<"Search">): ReactNod
   const workspace = useWorkspace();
   const [query, setQuery] = useState(route.params?.query ?? "");
   const items = useMemo(() => searchItems(search(workspace, query)), [workspace, query]);
+  useEffect(() => void prepareSearch(workspace), [workspace]);
   const isBlank = query.trim() === "";
 
   return (

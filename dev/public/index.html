@@ -18,7 +18,8 @@
        * On a phone a covered screen keeps its size, and a tab out of use isn't drawn. This does the same here.
        * Otherwise a covered list would measure its rows as 0 high, and draw every one of them.
        */
-      [aria-hidden="true"]:is([style*="display: none"], [style*="z-index: -1"]) {
+      [aria-hidden="true"][style*="display: none"],
+      [style*="z-index: -1"] > [aria-hidden="true"] {
         display: flex !important;
         visibility: hidden;
       }

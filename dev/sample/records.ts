@@ -28,7 +28,7 @@ export interface RecordMakers {
 }
 
 /** "Puzzle Game" has the id "puzzle-game". */
-export function idOf(name: string): string {
+function idOf(name: string): string {
   return name.toLowerCase().replace(/\s+/g, "-");
 }
 

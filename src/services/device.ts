@@ -1,4 +1,4 @@
-export interface FileWriter {
+interface FileWriter {
   append(text: string): void;
   close(): Promise<void>;
 }

@@ -11,6 +11,7 @@ test("1. a fresh install shows each empty state", async ({ me }) => {
   for (const [tab, text] of Object.entries(emptyStates)) {
     await me.tab(tab);
     await me.see(text);
+    await me.seeNo("Create your first project");
   }
 });
 

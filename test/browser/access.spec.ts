@@ -44,7 +44,6 @@ for (const [name, width, height, hasLargeText] of [
         if (hasLargeText) await page.evaluate(doubleTextSize);
         return page.evaluate(findLayoutFaults);
       }, place);
-      if (process.env.SHOTS) await page.screenshot({ path: `/tmp/s/t/${width}-${Date.now()}.png` });
     });
   });
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { checklistOf } from "@/lib/data/queries";
 import { readFile } from "@/lib/file/read-file";
 import { sampleWorkspace } from "../../dev/sample/workspace";

@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const TEXT = JSON.stringify(JSON.parse(readFileSync("test/fixtures/export-v1.json", "utf8")));
 

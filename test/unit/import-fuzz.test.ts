@@ -1,8 +1,8 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { tasksOfProject } from "@/lib/data/queries";
 import { lastDays } from "@/lib/dates/ranges";
-import { timeLogCsv } from "@/lib/file/time-csv";
 import { tidyRecord } from "@/lib/file/tidy-record";
+import { timeLogCsv } from "@/lib/file/time-csv";
 import { RECORD_TYPES } from "@/lib/records";
 import { agenda, minutesToday } from "@/lib/views/dashboard";
 import { forecastLine } from "@/lib/views/forecast";

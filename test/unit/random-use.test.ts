@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PROJECT_STATUSES, RECORD_TYPES, TASK_STATUSES } from "@/lib/records";
 import { blankProject } from "@/lib/rules/projects";
 import { anotherDevice, contents, startApp, wait } from "../support/app";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { put, remove } from "@/lib/data/changes";
 import { tasksOfProject } from "@/lib/data/queries";
 import { serialise } from "@/lib/file/serialise";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parse } from "papaparse";
 import { sumOf } from "@/lib/collections";
 import { entriesOfProject, totalMinutes } from "@/lib/data/queries";

@@ -22,6 +22,8 @@ const keyOf = ({ kind, id }: ListItem): string => `${kind} ${id}`;
 const kindOf = ({ kind }: ListItem): string | undefined => kind;
 /** Otherwise the list would follow a ticked row down to the Done group. */
 const STAY_PUT = { disabled: true };
+/** By default the first screenful is drawn two rows at a time, with a layout after each pair. */
+const FIRST_PASS = { initialDrawBatchSize: 5 };
 
 /** A page for any number of rows: only those in view are drawn. */
 export function ListPage<Item extends ListItem>({ items, renderItem, children }: Props<Item>): ReactNode {
@@ -41,6 +43,7 @@ export function ListPage<Item extends ListItem>({ items, renderItem, children }:
       keyExtractor={keyOf}
       getItemType={kindOf}
       maintainVisibleContentPosition={STAY_PUT}
+      overrideProps={FIRST_PASS}
       ListHeaderComponent={<View style={styles.top}>{children}</View>}
     />
   );

@@ -8,7 +8,7 @@ import { checklistLinesForm } from "@/lib/schema/forms";
 import { PagedCard } from "../basics/PagedCard";
 import { QuickAdd } from "../forms/QuickAdd";
 import { AddableSection } from "../tasks/AddableSection";
-import { SortableItems } from "./SortableItems";
+import { ChecklistItems } from "./ChecklistItems";
 
 interface Props {
   taskId: string;
@@ -24,7 +24,7 @@ export function Checklist({ taskId, page }: Props): ReactNode {
       label="New checklist item"
       buttonLabel="Add checklist item"
       autoFocus
-      schema={checklistLinesForm}
+      schema={() => checklistLinesForm()}
       onAdd={(text) => addChecklistItems(taskId, listLines(text))}
     />
   );
@@ -38,7 +38,7 @@ export function Checklist({ taskId, page }: Props): ReactNode {
     >
       {items.length > 0 && (
         <PagedCard items={items} firstPage={30}>
-          {(shown) => <SortableItems taskId={taskId} items={shown} page={page} />}
+          {(shown) => <ChecklistItems taskId={taskId} items={shown} page={page} />}
         </PagedCard>
       )}
     </AddableSection>

@@ -1,6 +1,7 @@
 import { type ReactNode, use, useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog as PaperDialog, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CoverContext } from "@/context/LookContext";
 import { useKeyboardOverlap } from "@/hooks/useKeyboardOverlap";
 import { usePalette } from "@/hooks/useLook";
@@ -23,6 +24,7 @@ interface Props {
 }
 
 const [NARROWEST, WIDEST] = [324, 420];
+const MARGINS = 64;
 
 export function Dialog({
   title,
@@ -35,9 +37,13 @@ export function Dialog({
   children,
 }: Props): ReactNode {
   const cover = use(CoverContext);
-  const screenWidth = useWindowDimensions().width;
+  const { width: screenWidth, height: screenHeight } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardOverlap();
+  // On iOS, Paper's surface has an inner layer that doesn't shrink, so the body needs a limit of its own.
+  const maxHeight = screenHeight - top - bottom - keyboard - MARGINS;
   const width = Math.min(Math.max(screenWidth - 2 * SPACE.xxl, NARROWEST), WIDEST, screenWidth - SPACE.sm);
-  const placed = { width, marginBottom: useKeyboardOverlap() + SPACE.lg, borderColor: usePalette().border };
+  const placed = { width, marginBottom: keyboard + SPACE.lg, borderColor: usePalette().border };
 
   useEffect(() => {
     if (!hasInput) Keyboard.dismiss();
@@ -53,7 +59,7 @@ export function Dialog({
         onDismiss={onDismiss}
         style={[styles.dialog, placed]}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.body}>
+        <View role="dialog" aria-modal aria-label={title} style={[styles.body, { maxHeight }]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={list ? styles.aboveList : undefined}

@@ -13,7 +13,7 @@ import { ChartCard, useChartWidth } from "./ChartCard";
 import { Plot, type PlotSize } from "./Plot";
 
 /** The props that put a Victory component on the chart's scale. */
-export interface SeriesFrame extends PlotSize {
+interface SeriesFrame extends PlotSize {
   standalone: false;
   padding: { top: number; bottom: number };
   domain: { x: [number, number]; y: [number, number] };

@@ -3,6 +3,7 @@ import { allProjects } from "../data/queries";
 import type { Workspace } from "../data/workspace";
 import type { ChecklistItem, Idea, IdeaStatus, Project, Task } from "../records";
 import { isOpen } from "../rules/tasks";
+import { inSlices } from "../slices";
 
 const NON_ASCII = /[\u0080-\uffff]/;
 /** Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel marks. */
@@ -70,6 +71,13 @@ export interface SearchResults {
   /** Open ones first. */
   tasks: Task[];
   ideas: Idea[];
+}
+
+/** Folds every text ahead of the first keystroke. */
+export async function prepareSearch({ tasks, checklistItems, ideas }: Workspace): Promise<void> {
+  await inSlices(tasks.all(), taskText);
+  await inSlices(checklistItems.all(), itemText);
+  await inSlices(ideas.all(), ideaText);
 }
 
 export function search(workspace: Workspace, query: string): SearchResults {

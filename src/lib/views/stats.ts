@@ -24,7 +24,7 @@ export interface Series {
   points: (Period & { value: number })[];
 }
 
-export interface ProjectShare {
+interface ProjectShare {
   /** Absent for the smallest projects, grouped as Other. */
   project?: Project;
   minutes: number;

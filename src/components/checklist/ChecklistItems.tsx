@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 import type { ScrollView } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
 import { useActions } from "@/hooks/useStore";
 import type { ChecklistItem } from "@/lib/records";
 import { ChecklistItemDialog } from "./ChecklistItemDialog";
 import { ChecklistRow, type ItemCommand } from "./ChecklistRow";
+import { GestureList } from "./GestureList";
 
 interface Props {
   taskId: string;
@@ -13,7 +13,7 @@ interface Props {
   page: AnimatedRef<ScrollView>;
 }
 
-export function SortableItems({ taskId, items, page }: Props): ReactNode {
+export function ChecklistItems({ taskId, items, page }: Props): ReactNode {
   const { reorderChecklist, deleteRecord } = useActions();
   const [editedId, setEditedId] = useState<string | null>(null);
   const edited = items.find(({ id }) => id === editedId);
@@ -31,21 +31,17 @@ export function SortableItems({ taskId, items, page }: Props): ReactNode {
 
   return (
     <>
-      <Sortable.Grid
-        data={items}
-        customHandle
-        scrollableRef={page}
-        dragActivationDelay={0}
-        activeItemScale={1.02}
-        overDrag="vertical"
-        onDragEnd={({ data }) =>
-          reorderChecklist(
-            taskId,
-            data.map(({ id }) => id),
-          )
-        }
-        renderItem={({ item }) => (
-          <ChecklistRow item={item} commands={commandsFor(item)} onEdit={() => setEditedId(item.id)} />
+      <GestureList
+        items={items}
+        page={page}
+        onReorder={(ids) => reorderChecklist(taskId, ids)}
+        onSwipeAway={(id) => deleteRecord("checklistItems", id)}
+        renderRow={(item, isSwiping) => (
+          <ChecklistRow
+            item={item}
+            commands={commandsFor(item)}
+            onEdit={() => isSwiping || setEditedId(item.id)}
+          />
         )}
       />
       {edited && (

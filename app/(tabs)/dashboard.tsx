@@ -11,13 +11,16 @@ import { TimerBanner } from "@/components/time/TimerBanner";
 import { useGo } from "@/hooks/useGo";
 import { useRecords } from "@/hooks/useStore";
 import { useToggle } from "@/hooks/useToggle";
-import { allProjects } from "@/lib/data/queries";
+import { allProjects, tasksOfProject } from "@/lib/data/queries";
 import { isOngoing } from "@/lib/rules/projects";
 
 export default function DashboardScreen(): ReactNode {
   const go = useGo();
   const capture = useToggle();
   const projects = useRecords(allProjects);
+  const hasTasks = useRecords((workspace) =>
+    projects.some(({ id }) => tasksOfProject(workspace, id).length > 0),
+  );
   const newProject = (): void => go.to("ProjectEditor");
 
   let addButton = <HeaderButton icon="add" label="New task" onPress={capture.open} />;
@@ -40,6 +43,9 @@ export default function DashboardScreen(): ReactNode {
       {projects.length > 0 ? (
         <>
           {capture.isOpen && <Capture />}
+          {!capture.isOpen && !hasTasks && projects.some(isOngoing) && (
+            <Button icon="add" label="Add your first task" onPress={capture.open} />
+          )}
           <TimerBanner />
           <Agenda />
           <Deadlines />

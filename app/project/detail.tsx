@@ -16,6 +16,7 @@ import { ideasOfProject, tasksOfProject } from "@/lib/data/queries";
 import { LABELS } from "@/lib/labels";
 import type { Idea } from "@/lib/records";
 import type { ScreenProps } from "@/lib/routes";
+import { isTopLevel } from "@/lib/rules/tasks";
 import { projectProgress } from "@/lib/views/progress";
 import { filterIdeas } from "@/lib/views/search";
 import { groupTasks, MAX_DONE_UNFOLDED, type TaskListRow } from "@/lib/views/task-groups";
@@ -46,7 +47,7 @@ export default function ProjectScreen({ route }: ScreenProps<"Project">): ReactN
     if (item.kind === "task")
       return (
         <Card {...edges}>
-          <TaskRow task={item.task} within="project" />
+          <TaskRow task={item.task} within="project" leavesWhenDone={!showsDone && isTopLevel(item.task)} />
         </Card>
       );
     const label = showsDone ? "Hide" : "Show";

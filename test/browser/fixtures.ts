@@ -10,6 +10,7 @@ export const NOW = berlin("2027-01-07 15:00");
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await servePreview();
       await provide(server);

@@ -131,6 +131,8 @@ test("completing a parent asks about its subtasks, and 100% gets one short flour
   await me.see("Every task is done", "100%");
   await expect(me.find("Shots", "checkbox")).toBeChecked();
   await me.seeNo("Every task is done");
+  await me.tap("More actions", "Mark as completed");
+  await me.see("Completed");
 });
 
 test("checklist items are added, ticked, edited, moved and deleted without a gesture", async ({ me }) => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform, StatusBar } from "react-native";
 import { DEFAULT_SETTINGS } from "@/lib/records";
 import { memoryFiles } from "../support/memory-files";
-import { expectText, openApp, pass, setAppState, tap, type } from "../support/phone";
+import { openApp, pass, setAppState, tap, type } from "../support/phone";
 import { everyKind, file, project, task } from "../support/records";
 import { servicesInMemory, servicesOn } from "../support/services";
 import { DAY, day } from "../support/time";

@@ -41,7 +41,7 @@ test("a first project is made, planned and ticked", async () => {
   expectText("Give the project a name.");
   await type("Name", "Puzzle Game");
   await tap("Save");
-  await tap("New task");
+  await tap("Add your first task");
   await addLine("Add a task", "Press kit fri !high\nTrailer tomorrow");
   await tap("Press kit", "checkbox");
   expectText("1 of 2 tasks done");

@@ -102,6 +102,7 @@ const DEEP = `${"[".repeat(200_000)}${"]".repeat(200_000)}`;
 
 test.each([
   ["not JSON", "Shopping list", "not valid JSON"],
+  ["edited to hold a trailing comma", TEXT.replace(/}$/, ",}"), `at position ${TEXT.length}`],
   ["empty", "", "empty"],
   ["UTF-16", Buffer.from(`\ufeff${TEXT}`, "utf16le"), "save it again as UTF-8"],
   ["Latin-1", Buffer.from(TEXT, "latin1"), "save it again as UTF-8"],

@@ -1,7 +1,7 @@
 import { useGo } from "@/hooks/useGo";
 import { useActions } from "@/hooks/useStore";
 import type { Project } from "@/lib/records";
-import { statusAfterUnarchiving } from "@/lib/rules/projects";
+import { isOngoing, statusAfterUnarchiving } from "@/lib/rules/projects";
 import type { MenuItem } from "../dialogs/ActionMenu";
 
 export function useProjectMenu(beforeDelete?: () => void): (project: Project) => MenuItem[] {
@@ -23,6 +23,15 @@ export function useProjectMenu(beforeDelete?: () => void): (project: Project) =>
 
   return (project) => [
     { label: "Edit project", icon: "pencil", run: () => go.to("ProjectEditor", { id: project.id }) },
+    ...(isOngoing(project)
+      ? [
+          {
+            label: "Mark as completed",
+            icon: "checkmark-done",
+            run: () => updateProject(project.id, { status: "completed" }),
+          } as const,
+        ]
+      : []),
     project.status === "archived"
       ? {
           label: "Unarchive",

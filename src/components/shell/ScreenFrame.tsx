@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { ScreenStore } from "@/context/ScreenStore";
 import { useStopRequest } from "@/hooks/useStopRequest";
 import { useAppState } from "@/hooks/useStore";
@@ -24,11 +24,13 @@ function Overlays({ hasTabBar, isModal }: Omit<Props, "children">): ReactNode {
     hasToasts: state.toasts.length > 0,
   }));
   useStopRequest();
+  // The change itself is drawn first, and the toast about it follows.
+  const showsToasts = useDeferredValue(hasToasts);
   if (!useIsFocused()) return null;
   return (
     <>
       {isCelebrating && <Flourish />}
-      {hasToasts && <Toasts hasTabBar={hasTabBar} offersLinks={!isModal} />}
+      {showsToasts && <Toasts hasTabBar={hasTabBar} offersLinks={!isModal} />}
       {dataJob && <DataJobDialog job={dataJob} />}
       {prompt && <PromptDialog prompt={prompt} />}
     </>

@@ -13,6 +13,8 @@ import { Plot } from "./Plot";
 
 const SIZE = 120;
 const HOLE = 42;
+/** A longer legend goes under the donut, where it has the whole width. */
+const MOST_BESIDE = 4;
 
 export function ProjectDonut({ stats: { shares, totalMinutes } }: { stats: Stats }): ReactNode {
   const { secondary } = usePalette();
@@ -63,7 +65,7 @@ export function ProjectDonut({ stats: { shares, totalMinutes } }: { stats: Stats
             </AppText>
           </View>
         </View>
-        <View style={[layout.lead, layout.stack]}>
+        <View style={[layout.stack, slices.length > MOST_BESIDE ? styles.below : layout.lead]}>
           {slices.map(({ name, color, minutes }, index) => (
             <View key={index} accessible style={layout.row}>
               <Dot color={color} />
@@ -87,5 +89,6 @@ export function ProjectDonut({ stats: { shares, totalMinutes } }: { stats: Stats
 
 const styles = StyleSheet.create({
   chart: { ...layout.wrap, justifyContent: "center", columnGap: SPACE.lg, rowGap: SPACE.md },
+  below: { width: "100%" },
   hole: { ...layout.centered, ...layout.untouchable, padding: SIZE / 2 - HOLE + SPACE.xs },
 });

@@ -16,9 +16,15 @@ interface Props {
   task: Task;
   /** The list that the row is in. */
   within: "project" | "parent" | "agenda" | "search";
+  /** Ticking takes the row out of sight, so a toast offers to reopen it. */
+  leavesWhenDone?: boolean;
 }
 
-export const TaskRow = memo(function TaskRow({ task, within }: Props): ReactNode {
+export const TaskRow = memo(function TaskRow({
+  task,
+  within,
+  leavesWhenDone = within === "agenda",
+}: Props): ReactNode {
   const go = useGo();
   const { setTaskStatus } = useActions();
   const isAmongProjects = within === "agenda" || within === "search";
@@ -27,8 +33,7 @@ export const TaskRow = memo(function TaskRow({ task, within }: Props): ReactNode
     color: isAmongProjects ? visible.projects.get(task.projectId)?.color : undefined,
     isOverdue: isTaskOverdue(task, now),
   }));
-  const tick = (done: boolean): void =>
-    void setTaskStatus(task.id, done ? "done" : "todo", within === "agenda");
+  const tick = (done: boolean): void => void setTaskStatus(task.id, done ? "done" : "todo", leavesWhenDone);
 
   return (
     <Row

@@ -1,3 +1,4 @@
+import { shorten } from "../text";
 import { FileProblem } from "./file-problem";
 
 const MAX_MEGABYTES = 64;
@@ -10,11 +11,10 @@ export function checkFileSize(bytes: number): void {
 
 export function decodeText(bytes: Uint8Array): string {
   try {
-    // Streaming holds back half a character at the very end, so such a file is reported as cut short.
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true });
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
     throw new FileProblem(
-      "This file is not JSON text in UTF-8. If you edited an export, save it again as UTF-8.",
+      "This file is not JSON text in UTF-8, or is cut short in the middle of a character. If you edited an export, save it again as UTF-8.",
     );
   }
 }
@@ -36,12 +36,16 @@ function opensButNeverCloses(text: string): boolean {
 export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
     if (text.trim() === "") throw new FileProblem("This file is empty.");
     if (opensButNeverCloses(text))
       throw new FileProblem(
         "This file is cut short: its JSON stops before the end. Copy or export it again.",
       );
-    throw new FileProblem("This file is not valid JSON. Choose a file made by Export data.");
+    // The parser's own words help only someone who has edited an export.
+    const advice = text.includes('"schemaVersion"')
+      ? `${shorten((error as Error).message, 120)}.`
+      : "Choose a file made by Export data.";
+    throw new FileProblem(`This file is not valid JSON. ${advice}`);
   }
 }

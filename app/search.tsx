@@ -17,6 +17,9 @@ import { type SearchItem, searchItems } from "@/lib/views/search-items";
 
 const GROUP_ICONS = { Projects: "folder", Tasks: "checkmark-circle", Ideas: "bulb" } as const;
 
+/** Once the screen is up, and while the keyboard is still rising. */
+const PREPARE_AFTER_MS = 100;
+
 function renderItem(item: SearchItem, edges: CardEdges): ReactElement {
   if (item.kind === "heading")
     return <SectionHeading icon={GROUP_ICONS[item.id]} title={`${item.id} · ${item.count}`} />;
@@ -36,7 +39,10 @@ export default function SearchScreen({ route }: ScreenProps<"Search">): ReactNod
   const workspace = useWorkspace();
   const [query, setQuery] = useState(route.params?.query ?? "");
   const items = useMemo(() => searchItems(search(workspace, query)), [workspace, query]);
-  useEffect(() => void prepareSearch(workspace), [workspace]);
+  useEffect(() => {
+    const timer = setTimeout(() => void prepareSearch(workspace), PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [workspace]);
   const isBlank = query.trim() === "";
 
   return (

@@ -6,7 +6,6 @@ import { AppText } from "@/components/basics/AppText";
 import { Icon, type IconName } from "@/components/basics/Icon";
 import { ScreenStore } from "@/context/ScreenStore";
 import { useGutter } from "@/hooks/useLook";
-import { useTimeZoneWatch } from "@/hooks/useTimeZoneWatch";
 import type { TabRoutes } from "@/lib/routes";
 import { SPACE, TAB_BAR_HEIGHT } from "@/theme/tokens";
 import DashboardScreen from "./dashboard";
@@ -31,7 +30,6 @@ export default function TabsLayout(): ReactNode {
     paddingTop: SPACE.xs,
     paddingHorizontal: useGutter() - SPACE.lg,
   };
-  useTimeZoneWatch();
   return (
     <Navigator
       screenLayout={({ children }) => <ScreenStore>{children}</ScreenStore>}

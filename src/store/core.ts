@@ -40,7 +40,6 @@ export function createCore(services: Services): Core {
     prompts: [],
     stopRequest: null,
     isCelebrating: false,
-    isSystemSheetOpen: false,
     dataJob: null,
     backups: listBackups([]),
   }));

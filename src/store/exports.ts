@@ -10,16 +10,12 @@ import { tell } from "./feedback";
 import { refreshBackups } from "./snapshots";
 
 async function share(core: Core, makeFile: () => SharedFile | Promise<SharedFile>): Promise<boolean> {
-  if (core.get().isSystemSheetOpen) return false;
-  core.set({ isSystemSheetOpen: true });
   try {
     await core.services.sharing.share(await makeFile());
     return true;
   } catch {
     tell(core, "Couldn’t share the file", "Check that this device has free space, then try again.");
     return false;
-  } finally {
-    core.set({ isSystemSheetOpen: false });
   }
 }
 

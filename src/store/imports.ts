@@ -38,10 +38,9 @@ async function textOf(picked: PickedFile): Promise<string> {
 
 export async function pickImport(core: Core): Promise<void> {
   const { picker } = core.services;
-  if (core.get().isSystemSheetOpen) return;
-  core.set({ isSystemSheetOpen: true });
+
   try {
-    const picked = await picker.pick().finally(() => core.set({ isSystemSheetOpen: false }));
+    const picked = await picker.pick();
     if (picked) await preview(core, "Import this file?", () => textOf(picked).finally(() => picker.clear()));
   } catch (error) {
     refuse(core, error);

@@ -52,8 +52,6 @@ export interface AppState {
   /** A timer that can't be stopped until the entry editor has its real times. */
   stopRequest: { entryId: string; finish: () => void } | null;
   isCelebrating: boolean;
-  /** The share sheet or the file picker is up. The system refuses a second one. */
-  isSystemSheetOpen: boolean;
   dataJob: DataJob | null;
   backups: BackupList;
 }

@@ -69,7 +69,8 @@ const LIGHT: Palette = {
 export const PALETTES = { light: LIGHT, dark: DARK };
 
 /** The colours that text and icons may take. */
-export type Tone = "text" | "secondary" | "accent" | "danger" | "high" | "medium" | "done" | "onFill";
+export const TONES = ["text", "secondary", "accent", "danger", "high", "medium", "done", "onFill"] as const;
+export type Tone = (typeof TONES)[number];
 
 export const PRIORITY_TONES = {
   none: "secondary",

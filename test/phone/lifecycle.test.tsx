@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Platform, StatusBar } from "react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Platform, StatusBar } from "react-native";
 import { DEFAULT_SETTINGS } from "@/lib/records";
 import { memoryFiles } from "../support/memory-files";
 import { openApp, pass, setAppState, tap, type } from "../support/phone";
@@ -46,6 +46,38 @@ test("the status bar follows the stored theme from launch, and a change at once"
   await tap("Light");
   expect(barStyle()).toBe("dark-content");
   expect(screen.getByRole("button", { name: "Light" })).toBeSelected();
+});
+
+test("Android's back button and iOS's swipe down ask before leaving a changed editor", async () => {
+  await openApp(servicesInMemory(), "edit/project");
+  await type("Name", "Half a name");
+  act(() => {
+    if (Platform.OS === "android") DeviceEventEmitter.emit("hardwareBackPress");
+    else
+      screen
+        .UNSAFE_getAllByProps({ preventNativeDismiss: true })[0]
+        .props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
+  });
+  await pass();
+  await tap("Keep editing");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Half a name");
+});
+
+test("an unreadable document is explained, and Retry opens it", async () => {
+  let isLocked = true;
+  const disk = new Map([["duskwork.json", JSON.stringify(file(everyKind()))]]);
+  await openApp(
+    servicesOn(
+      memoryFiles(disk, () => {
+        if (isLocked) throw new Error("Locked");
+      }),
+    ),
+  );
+  expect(screen.getByText("Your data can’t be read")).toBeOnTheScreen();
+  isLocked = false;
+  await tap("Retry");
+  await pass();
+  expect(screen.getByText("0 of 1 task done")).toBeOnTheScreen();
 });
 
 test("a toast is announced", async () => {

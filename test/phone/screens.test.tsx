@@ -85,8 +85,8 @@ test("every screen draws a damaged export that the importer accepts", async () =
     await openApp(servicesInMemory(file));
     const paths = {
       "": "Deadlines",
-      projects: "Archived",
-      ideas: "All projects",
+      projects: /^\d+ active$/,
+      ideas: /in your notebook$/,
       stats: "Open tasks by priority",
       "time-log": "This week",
       "search?query=e": /^Tasks/,

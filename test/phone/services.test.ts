@@ -47,10 +47,11 @@ test("the document is saved over itself in the document directory, and opens aga
   expect((await launch()).repository.exportAll()).toEqual(repository.exportAll());
 });
 
-test("an export goes from the cache to the share sheet, and erase removes it", async () => {
+test("an export goes from the cache to one share sheet, and erase removes it", async () => {
   const { repository, actions } = await launch();
   repository.importAll(file(everyKind()), "replace");
-  await actions.exportData();
+  await Promise.all([actions.exportData(), actions.exportData()]);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
   const [uri, options] = shareAsync.mock.calls[0];
   expect([uri, options]).toEqual([
     `${Paths.cache.uri}exports/duskwork-2027-01-07.json`,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { usePalette } from "@/hooks/useLook";
+import { usePaints } from "@/hooks/useLook";
 import { type Tone, TYPE } from "@/theme/tokens";
 
 export interface AppTextProps extends TextProps {
@@ -16,11 +16,11 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactNode {
-  const color = usePalette()[tone];
+  const paint = usePaints()[tone];
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[variants[variant], centered ? styles.centered : styles.plain, { color }, style]}
+      style={[variants[variant], centered ? styles.centered : styles.plain, paint, style]}
       {...rest}
     />
   );

@@ -1,17 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { usePalette } from "@/hooks/useLook";
+
 import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { AppText } from "./AppText";
 
 export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
   return (
-    <AppText
-      variant="badge"
-      tone={tone}
-      numberOfLines={1}
-      style={[styles.badge, { borderColor: usePalette()[tone] }]}
-    >
+    <AppText variant="badge" tone={tone} numberOfLines={1} style={styles.badge}>
       {label}
     </AppText>
   );

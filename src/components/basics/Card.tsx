@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { usePalette } from "@/hooks/useLook";
+import { usePaints } from "@/hooks/useLook";
 import { RADIUS, SPACE } from "@/theme/tokens";
 
 /** Where a row stands in its card. In a long list, each row draws its own slice of the card. */
@@ -15,8 +15,7 @@ interface Props extends ViewProps, CardEdges {
 }
 
 export function Card({ isFirst = true, isLast = true, padded, style, ...rest }: Props): ReactNode {
-  const { card, border } = usePalette();
-  const colors = { backgroundColor: card, borderColor: border };
+  const colors = usePaints().card;
   return (
     <View
       style={[

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useGo } from "@/hooks/useGo";
 import { ON_FILL, RADIUS } from "@/theme/tokens";
@@ -19,9 +19,9 @@ export function HeaderButton({ icon, label, onPress }: Props): ReactNode {
   );
 }
 
-export function BackButton(): ReactNode {
+export const BackButton = memo(function BackButton(): ReactNode {
   return <HeaderButton icon="arrow-back" label="Back" onPress={useGo().back} />;
-}
+});
 
 export function SearchButton(): ReactNode {
   const go = useGo();

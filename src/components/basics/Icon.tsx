@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
-import { usePalette } from "@/hooks/useLook";
+import { StyleSheet, Text } from "react-native";
+import { usePaints } from "@/hooks/useLook";
 import type { Tone } from "@/theme/tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,7 +12,15 @@ interface Props {
   tone?: Tone;
 }
 
-/** Decoration only: whatever holds it carries the name. */
+/** Decoration only: whatever holds it carries the name. The font is loaded at launch, so one glyph of text will do. */
 export function Icon({ name, size = 20, tone = "accent" }: Props): ReactNode {
-  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, usePaints()[tone], { fontSize: size }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },
+});

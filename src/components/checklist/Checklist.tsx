@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
 import { useActions, useRecords } from "@/hooks/useStore";
@@ -16,7 +16,7 @@ interface Props {
   page: AnimatedRef<ScrollView>;
 }
 
-export function Checklist({ taskId, page }: Props): ReactNode {
+export const Checklist = memo(function Checklist({ taskId, page }: Props): ReactNode {
   const { addChecklistItems } = useActions();
   const items = useRecords((workspace) => checklistOf(workspace, taskId));
   const field = (
@@ -43,4 +43,4 @@ export function Checklist({ taskId, page }: Props): ReactNode {
       )}
     </AddableSection>
   );
-}
+});

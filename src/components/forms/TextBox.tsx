@@ -7,7 +7,7 @@ import {
   View,
   type ViewStyle,
 } from "react-native";
-import { usePalette } from "@/hooks/useLook";
+import { usePaints, usePalette } from "@/hooks/useLook";
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from "@/theme/tokens";
 
 export interface TextBoxProps extends TextInputProps {
@@ -44,9 +44,9 @@ export function TextBox({
     minHeight: Math.min(Math.max(minHeight, grows ? textHeight : 0), MAX_HEIGHT),
     color: palette.text,
   };
-  const cardLook = asCard && [styles.card, { backgroundColor: palette.card, borderColor: palette.border }];
+  const cardLook = [styles.card, usePaints().card];
   return (
-    <View style={[useBoxStyle(isInvalid), cardLook]}>
+    <View style={[useBoxStyle(isInvalid), asCard && cardLook]}>
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}

@@ -8,6 +8,7 @@ import { Backdrop } from "./Backdrop";
 import { Flourish } from "./Flourish";
 import { NotSavedNotice } from "./NotSavedNotice";
 import { PromptDialog } from "./PromptDialog";
+import { TimeZoneWatch } from "./TimeZoneWatch";
 import { Toasts } from "./Toasts";
 
 interface Props {
@@ -45,6 +46,7 @@ export function ScreenFrame({ children, ...screen }: Props): ReactNode {
         <NotSavedNotice />
         {children}
         <Overlays {...screen} />
+        {screen.hasTabBar && <TimeZoneWatch />}
       </Backdrop>
     </ScreenStore>
   );

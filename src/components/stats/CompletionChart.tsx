@@ -5,6 +5,7 @@ import { usePalette } from "@/hooks/useLook";
 import { plural } from "@/lib/text";
 import { countCeiling } from "@/lib/views/chart-scale";
 import type { Stats } from "@/lib/views/stats";
+import { MARKS } from "./marks";
 import { SeriesChart } from "./SeriesChart";
 
 const MOST_LARGE_DOTS = 20;
@@ -26,12 +27,14 @@ export function CompletionChart({ stats: { completions, tasksDone } }: { stats: 
           <>
             {frame.data.length > 1 && (
               <VictoryLine
+                dataComponent={MARKS.curve}
                 {...frame}
                 groupComponent={<G />}
                 style={{ data: { stroke: chartLine, strokeWidth: size / 2 + 0.5 } }}
               />
             )}
             <VictoryScatter
+              dataComponent={MARKS.point}
               {...frame}
               size={size}
               style={{

@@ -15,6 +15,7 @@ import { layout } from "../basics/layout";
 import { Tappable } from "../basics/Tappable";
 import { TextButton } from "../basics/TextButton";
 import { ChartCard, useChartWidth } from "./ChartCard";
+import { MARKS } from "./marks";
 
 const URGENT_FIRST = [...PRIORITIES].reverse();
 const BAR_HEIGHT = 14;
@@ -56,6 +57,7 @@ function StackedBar({
         <Svg width={width} height={BAR_HEIGHT}>
           {total > 0 && (
             <VictoryBar
+              dataComponent={MARKS.bar}
               standalone={false}
               horizontal
               width={width}

@@ -9,6 +9,7 @@ import { AppText } from "../basics/AppText";
 import { Dot } from "../basics/Dot";
 import { layout } from "../basics/layout";
 import { ChartCard } from "./ChartCard";
+import { MARKS } from "./marks";
 import { Plot } from "./Plot";
 
 const SIZE = 120;
@@ -48,6 +49,7 @@ export function ProjectDonut({ stats: { shares, totalMinutes } }: { stats: Stats
             onTouch={touch}
           >
             <VictoryPie
+              dataComponent={MARKS.slice}
               standalone={false}
               width={SIZE}
               height={SIZE}

@@ -4,6 +4,7 @@ import { usePalette } from "@/hooks/useLook";
 import { formatDuration } from "@/lib/dates/durations";
 import { minutesCeiling } from "@/lib/views/chart-scale";
 import type { Stats } from "@/lib/views/stats";
+import { MARKS } from "./marks";
 import { SeriesChart } from "./SeriesChart";
 
 const WIDEST_BAR = 26;
@@ -24,6 +25,7 @@ export function TimeChart({ stats: { time, totalMinutes } }: { stats: Stats }): 
         return (
           data.length > 0 && (
             <VictoryBar
+              dataComponent={MARKS.bar}
               {...frame}
               data={data}
               barWidth={barWidth}

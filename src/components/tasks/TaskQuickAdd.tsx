@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useGo } from "@/hooks/useGo";
 import { useActions, useNow } from "@/hooks/useStore";
 import { listLines } from "@/lib/capture/pasted-lines";
@@ -42,7 +42,12 @@ function Preview({ text, keptAsText, onKeepAsText }: PreviewProps): ReactNode {
   );
 }
 
-export function TaskQuickAdd({ projectId, parentTaskId, autoFocus, confirms }: Props): ReactNode {
+export const TaskQuickAdd = memo(function TaskQuickAdd({
+  projectId,
+  parentTaskId,
+  autoFocus,
+  confirms,
+}: Props): ReactNode {
   const go = useGo();
   const { createTasks, showToast } = useActions();
   const [keptAsText, setKeptAsText] = useState<readonly string[]>([]);
@@ -77,4 +82,4 @@ export function TaskQuickAdd({ projectId, parentTaskId, autoFocus, confirms }: P
       )}
     />
   );
-}
+});

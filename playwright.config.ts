@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: "test/browser",
   fullyParallel: true,
   forbidOnly: true,
+  // An Undo has 5 real seconds, so the browsers must not starve each other.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: "dot",

@@ -1,7 +1,7 @@
 import { countRecords, isEmpty } from "@/lib/data/workspace";
 import { dayOf } from "@/lib/dates/days";
 import { serialise } from "@/lib/file/serialise";
-import type { ExportFile } from "@/lib/records";
+import type { Day, ExportFile } from "@/lib/records";
 import type { Files } from "./device";
 import { SIDE_PREFIX, SIDE_TEMP, type SideFile, sideFileName, sideFiles } from "./file-names";
 import { writeParts } from "./write-parts";
@@ -23,6 +23,10 @@ export function listBackups(names: readonly string[]): BackupList {
   };
 }
 
+export function hasDailySnapshot({ snapshots }: BackupList, day: Day): boolean {
+  return snapshots.some(({ kind, madeAt }) => kind === "daily" && dayOf(madeAt) === day);
+}
+
 /** Keeps the files beside the document. Jobs take turns, so an erase never misses one that is being written. */
 export class Backups {
   private lastJob: Promise<unknown> = Promise.resolve();
@@ -35,9 +39,7 @@ export class Backups {
 
   keepSnapshot(kind: "daily" | "import", file: ExportFile): Promise<void> {
     return this.inTurn(async (names) => {
-      const hasTodays = sideFiles(names, "daily").some(
-        ({ madeAt }) => dayOf(madeAt) === dayOf(file.exportedAt),
-      );
+      const hasTodays = hasDailySnapshot(listBackups(names), dayOf(file.exportedAt));
       if (isEmpty(file) || (kind === "daily" && hasTodays)) return;
       await this.write(sideFileName(kind, file.exportedAt, countRecords(file)), serialise(file), kind);
     });

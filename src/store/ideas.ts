@@ -5,10 +5,9 @@ import type { Core } from "./core";
 import { createProject } from "./projects";
 import { createTasks } from "./tasks";
 
-export function addIdea(core: Core, text: string, projectId: string | null): string {
+export function addIdea(core: Core, text: string, projectId: string | null): void {
   const idea = newIdea(text, core.get().visible.projects.get(projectId)?.id ?? null, core.stamp());
   core.commit([put("ideas", idea)]);
-  return idea.id;
 }
 
 export function updateIdea(core: Core, id: string, patch: Partial<IdeaDraft>): void {

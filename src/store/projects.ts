@@ -9,7 +9,7 @@ import type { Core } from "./core";
 import { ask, showToast } from "./feedback";
 import { stopTimer } from "./timer";
 
-export function createProject(core: Core, draft: ProjectDraft, fromIdeaId?: string): string {
+export function createProject(core: Core, draft: ProjectDraft, fromIdeaId?: string): void {
   const [{ all }, stamp] = [core.get(), core.stamp()];
   const project = newProject(all, draft, stamp);
   core.commit([
@@ -17,7 +17,6 @@ export function createProject(core: Core, draft: ProjectDraft, fromIdeaId?: stri
     ...markConverted(all, fromIdeaId, "project", project.id, stamp.now),
   ]);
   if (fromIdeaId) showToast(core, "The idea is now a project", { link: { type: "project", id: project.id } });
-  return project.id;
 }
 
 /** Resolves to false when the user backs out of stopping the project's timer. */

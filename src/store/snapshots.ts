@@ -1,4 +1,4 @@
-import { dayOf } from "@/lib/dates/days";
+import { hasDailySnapshot } from "@/services/backups";
 import type { Core } from "./core";
 
 /** For upkeep that the user didn't ask for: if it fails, the list stays as it was and the next try mends it. */
@@ -9,9 +9,6 @@ export async function refreshBackups({ backups, set }: Core, after?: Promise<voi
 
 export async function keepDailySnapshot(core: Core): Promise<void> {
   const { backups, format, launch, dataJob } = core.get();
-  const hasTodays = backups.snapshots.some(
-    ({ kind, madeAt }) => kind === "daily" && dayOf(madeAt) === format.today,
-  );
-  if (hasTodays || launch !== "ready" || dataJob) return;
+  if (hasDailySnapshot(backups, format.today) || launch !== "ready" || dataJob) return;
   await refreshBackups(core, core.backups.keepSnapshot("daily", core.services.repository.exportAll()));
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useJoiForm } from "@/hooks/useJoiForm";
 import { useDateFormat } from "@/hooks/useStore";
 import { type ClockInput, fromClockInput, HALVES, toClockInput } from "@/lib/dates/clock-input";
 import type { Clock } from "@/lib/dates/days";
 import { clockForm } from "@/lib/schema/forms";
-import { SPACE, TYPE } from "@/theme/tokens";
-import { layout } from "../basics/layout";
+import { TYPE } from "@/theme/tokens";
 import type { TextButtonProps } from "../basics/TextButton";
 import { ChoiceField } from "../forms/ChoiceField";
+import { FieldPair } from "../forms/Field";
 import { TextField } from "../forms/TextField";
 import { Dialog } from "./Dialog";
 
@@ -44,14 +44,10 @@ export function ClockPicker({ title, value, onPick, onClose, actions = [] }: Pro
       onDismiss={onClose}
       actions={[...actions, { label: "OK", onPress: confirm }]}
     >
-      <View style={styles.fields}>
-        <View style={layout.fill}>
-          <TextField {...digits} name="hour" label="Hour" autoFocus />
-        </View>
-        <View style={layout.fill}>
-          <TextField {...digits} name="minute" label="Minute" />
-        </View>
-      </View>
+      <FieldPair>
+        <TextField {...digits} name="hour" label="Hour" autoFocus />
+        <TextField {...digits} name="minute" label="Minute" />
+      </FieldPair>
       {!uses24HourClock && (
         <ChoiceField control={form.control} name="half" label="Half of the day" options={HALVES} />
       )}
@@ -60,6 +56,5 @@ export function ClockPicker({ title, value, onPick, onClose, actions = [] }: Pro
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: "row", gap: SPACE.md },
   digits: { ...TYPE.largeDigits, textAlign: "center" },
 });

@@ -5,6 +5,7 @@ import { useActions, useDateFormat } from "@/hooks/useStore";
 import { formatDuration } from "@/lib/dates/durations";
 import { describeEffect } from "@/lib/file/import-preview";
 import { describeCounts } from "@/lib/labels";
+import { LONG_ENTRY_HOURS } from "@/lib/rules/time-entries";
 import { quote } from "@/lib/text";
 import type { DataJob } from "@/store/state";
 import { AppText } from "../basics/AppText";
@@ -51,7 +52,7 @@ export function DataJobDialog({ job }: { job: DataJob }): ReactNode {
       {longTimer && (
         <AppText variant="small" tone="medium">
           The file’s timer on {quote(longTimer.title)} would be stopped at {formatDuration(longTimer.minutes)}
-          , which is over 12 hours.
+          , which is over {LONG_ENTRY_HOURS} hours.
         </AppText>
       )}
       <Paragraph title="If you replace">{`${describeEffect(replace)} The file’s settings apply.`}</Paragraph>

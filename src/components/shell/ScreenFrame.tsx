@@ -3,11 +3,10 @@ import { type ReactNode, useDeferredValue } from "react";
 import { ScreenStore } from "@/context/ScreenStore";
 import { useStopRequest } from "@/hooks/useStopRequest";
 import { useAppState } from "@/hooks/useStore";
-import { DataJobDialog } from "../settings/DataJobDialog";
 import { Backdrop } from "./Backdrop";
 import { Flourish } from "./Flourish";
 import { NotSavedNotice } from "./NotSavedNotice";
-import { PromptDialog } from "./PromptDialog";
+import { StoreDialogs } from "./StoreDialogs";
 import { TimeZoneWatch } from "./TimeZoneWatch";
 import { Toasts } from "./Toasts";
 
@@ -18,9 +17,7 @@ interface Props {
 }
 
 function Overlays({ hasTabBar, isModal }: Omit<Props, "children">): ReactNode {
-  const { prompt, dataJob, isCelebrating, hasToasts } = useAppState((state) => ({
-    prompt: state.prompts[0],
-    dataJob: state.dataJob,
+  const { isCelebrating, hasToasts } = useAppState((state) => ({
     isCelebrating: state.isCelebrating,
     hasToasts: state.toasts.length > 0,
   }));
@@ -32,8 +29,7 @@ function Overlays({ hasTabBar, isModal }: Omit<Props, "children">): ReactNode {
     <>
       {isCelebrating && <Flourish />}
       {showsToasts && <Toasts hasTabBar={hasTabBar} offersLinks={!isModal} />}
-      {dataJob && <DataJobDialog job={dataJob} />}
-      {prompt && <PromptDialog prompt={prompt} />}
+      <StoreDialogs />
     </>
   );
 }

@@ -145,7 +145,9 @@ test("checklist items are added, ticked, edited, moved and deleted without a ges
   await me.field("Text").fill("Close-up");
   await me.tap("Move up");
   await me.seeTicks(["Close-up", "Wide"]);
-  await me.tap("Wide", "Delete");
+  await me.tap("Wide");
+  await me.field("Text").fill("");
+  await me.tap("Delete");
   await me.seeTicks(["Close-up"]);
 });
 

@@ -21,11 +21,15 @@ export function ChecklistItemDialog({ item, commands, onClose }: Props): ReactNo
   const { updateChecklistItem } = useActions();
   const { form, submit } = useJoiForm({ text: item.text }, checklistItemForm);
 
+  function closeAnd(next?: () => void): void {
+    onClose();
+    next?.();
+  }
+
   function saveAnd(next?: () => void): void {
     void submit(({ text }) => {
       if (text !== item.text) updateChecklistItem(item.id, { text });
-      onClose();
-      next?.();
+      closeAnd(next);
     });
   }
 
@@ -41,12 +45,12 @@ export function ChecklistItemDialog({ item, commands, onClose }: Props): ReactNo
         onSubmitEditing={() => saveAnd()}
       />
       <View style={layout.wrap}>
-        {commands.map(({ label, run }) => (
+        {commands.map(({ label, run, removesItem }) => (
           <TextButton
             key={label}
             label={label}
-            tone={label === "Delete" ? "danger" : "accent"}
-            onPress={() => saveAnd(run)}
+            tone={removesItem ? "danger" : "accent"}
+            onPress={() => (removesItem ? closeAnd(run) : saveAnd(run))}
           />
         ))}
       </View>

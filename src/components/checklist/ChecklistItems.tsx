@@ -25,7 +25,7 @@ export function ChecklistItems({ taskId, items, page }: Props): ReactNode {
     return [
       ...(above ? [{ label: "Move up", run: () => reorderChecklist(taskId, [item.id, above.id]) }] : []),
       ...(below ? [{ label: "Move down", run: () => reorderChecklist(taskId, [below.id, item.id]) }] : []),
-      { label: "Delete", run: () => deleteRecord("checklistItems", item.id) },
+      { label: "Delete", removesItem: true, run: () => deleteRecord("checklistItems", item.id) },
     ];
   }
 

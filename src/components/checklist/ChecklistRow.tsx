@@ -8,6 +8,7 @@ import { Tick } from "../basics/Tick";
 export interface ItemCommand {
   label: string;
   run: () => void;
+  removesItem?: boolean;
 }
 
 interface Props {
